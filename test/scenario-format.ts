@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+const label = z.string();
+const day = z.iso.date();
+const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
+const status = z.enum(['done', 'skipped', 'extra']);
+
+const serviceFields = z
+  .object({
+    name: z.string(),
+    category: z.string(),
+    billingMode: z.string(),
+    rate: z.string(),
+    defaultQty: z.string(),
+    unitLabel: z.string(),
+    frequency: z.string(),
+    weekdays: z.array(z.int()),
+    monthDay: z.int(),
+    startDate: day,
+    endDate: day.nullable(),
+    autoLog: z.boolean(),
+  })
+  .partial().shape;
+
+const kinds = (key, shapes) =>
+  z.discriminatedUnion(
+    key,
+    Object.entries(shapes).map(([name, shape]) => z.strictObject({ [key]: z.literal(name), ...shape })),
+  );
+
+const action = kinds('do', {
+  open: { today: day },
+  add: { service: label, ...serviceFields },
+  edit: { service: label, ...serviceFields, correctFrom: day.nullish(), fill: z.boolean().optional() },
+  archive: { service: label, lastDay: day },
+  restore: { service: label, fill: z.boolean().optional() },
+  delete: { service: label },
+  log: { service: label, date: day, status, qty: z.string().optional(), amount: z.string().optional() },
+  reset: { service: label, date: day },
+  away: { service: label, from: day, to: day },
+  cancelAway: { service: label, from: day, to: day },
+  pay: { service: label, payment: label, amount: z.string(), paidOn: day },
+  deletePayment: { payment: label },
+  removeFutureEntries: {},
+});
+
+const RANGE_FIGURES = ['entries', 'cost', 'paid', 'balance'];
+
+const check = kinds('expect', {
+  scheduled: { service: label, from: day, to: day, dates: z.array(day) },
+  entry: {
+    service: label,
+    date: day,
+    is: z
+      .strictObject({ status, qty: decimal, amount: decimal, source: z.enum(['auto', 'manual']) })
+      .nullable(),
+  },
+  range: {
+    service: label.optional(),
+    from: day,
+    to: day,
+    entries: z.int().optional(),
+    cost: decimal.optional(),
+    paid: decimal.optional(),
+    balance: decimal.optional(),
+  },
+  owed: { service: label, amount: decimal },
+  revisions: { payment: label, oldAmounts: z.array(decimal) },
+}).refine(
+  (step) => step.expect !== 'range' || RANGE_FIGURES.some((key) => key in step),
+  'The range checks nothing.',
+);
+
+export const parseStep = (step) => ('do' in step ? action : check).parse(step);
+export const parseStory = (story) =>
+  z.strictObject({ name: z.string(), steps: z.array(z.looseObject({})).min(1) }).parse(story);
