@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { earlier, later, shiftDay } from '@/libs/days';
 
 export const SEED = Number(process.env.SEED ?? 20260310);

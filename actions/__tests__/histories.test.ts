@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { runAutoLog } from '@/actions/auto-log';
 import { readTotals } from '@/actions/views/balances';
 import { readServiceMonth } from '@/actions/views/service-month';

@@ -6,7 +6,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const { SCENARIOS_DIR, INIT_CWD = '.' } = process.env;
+const SCENARIOS_DIR = process.env.SCENARIOS_DIR;
+const INIT_CWD = process.env.INIT_CWD ?? '.';
 const stories = storiesIn(SCENARIOS_DIR ? resolve(INIT_CWD, SCENARIOS_DIR) : resolve('test/scenarios'));
 
 /** Another folder is replayed once, in the zone that TZ names. */

@@ -9,13 +9,18 @@ import { Refusal, type FieldProblems } from '../refusal';
 /** What reading a form depends on besides its own text. */
 export type Reading = { today: Day; habits: NumberHabits };
 
-/** The parsed form, or a Refusal with the first problem of each field. */
-export function readForm<T>(schema: z.ZodType<T>, form: unknown): T {
-  const result = schema.safeParse(form, { jitless: true });
-  if (result.success) return result.data;
+/** The first problem of each field. */
+export function problemsOf(error: z.ZodError): FieldProblems {
   const problems: FieldProblems = {};
-  for (const issue of result.error.issues) problems[issue.path.join('.')] ??= issue.message;
-  throw Refusal.atFields(problems);
+  for (const issue of error.issues) problems[issue.path.join('.')] ??= issue.message;
+  return problems;
+}
+
+/** The parsed form, or a Refusal with a message for each field that is wrong. */
+export function readForm<T>(schema: z.ZodType<T>, form: unknown): T {
+  const result = schema.safeParse(form);
+  if (!result.success) throw Refusal.atFields(problemsOf(result.error));
+  return result.data;
 }
 
 type NumberRule = { noun: string; zero: 'allowed' | 'refused' };

@@ -38,6 +38,7 @@ export type ServiceForm = Omit<ServiceTerms, 'rate' | 'defaultQty' | 'monthDay'>
 };
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+export const TOO_MANY_SUBTASKS = `A service can have at most ${LIMITS.subtasks} subtasks.`;
 
 export function blankServiceForm(id: string, { today, habits }: Reading): ServiceForm {
   return {
@@ -126,7 +127,7 @@ export function readServiceForm(
           ),
         }),
       )
-      .max(LIMITS.subtasks, `A service can have at most ${LIMITS.subtasks} subtasks.`),
+      .max(LIMITS.subtasks, TOO_MANY_SUBTASKS),
   });
 
   const { correctFrom, subtasks, ...terms } = readForm(schema, form);

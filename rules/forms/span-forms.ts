@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { isDay, shiftDayByMonths, type Day, type Span } from '@/libs/days';
 import { LIMITS } from '../limits';
-import { dayField, notBefore, pastDayField, readForm } from './fields';
+import type { FieldProblems } from '../refusal';
+import { dayField, notBefore, pastDayField, problemsOf, readForm } from './fields';
 
 export type AwayForm = Span & { serviceIds: string[] };
 
@@ -17,7 +18,8 @@ export function readAwayForm(form: AwayForm, stored: Span | null, today: Day): A
 export const readLastDay = (lastDay: Day, today: Day): Day =>
   readForm(z.object({ lastDay: pastDayField(today) }), { lastDay }).lastDay;
 
-export function readCustomRange(form: Span, today: Day): Span {
+/** Null for a range that Analysis can show. */
+export function customRangeProblems(form: Span, today: Day): FieldProblems | null {
   const schema = z.object({
     from: dayField(today),
     to: notBefore(dayField(today), form.from).refine(
@@ -25,5 +27,6 @@ export function readCustomRange(form: Span, today: Day): Span {
       `A range can be at most ${LIMITS.rangeYears} years long.`,
     ),
   });
-  return readForm(schema, form);
+  const { error } = schema.safeParse(form);
+  return error ? problemsOf(error) : null;
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { AppShell } from '@/components/shell/app-shell';
+import { RootStack } from '@/components/shell/root-stack';
+
+/** A screen opened from a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppShell>
+      <RootStack />
+    </AppShell>
+  );
+}

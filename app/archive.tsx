@@ -1,0 +1,1 @@
+export { ArchiveSheet as default } from '@/components/service-edit/archive-sheet';

@@ -1,0 +1,1 @@
+export { AwaySheet as default } from '@/components/away/away-sheet';

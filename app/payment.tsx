@@ -1,0 +1,1 @@
+export { PaymentSheet as default } from '@/components/payments/payment-sheet';

@@ -1,0 +1,1 @@
+export { PaymentHistoryScreen as default } from '@/components/payments/payment-history-screen';

@@ -1,0 +1,1 @@
+export { ServiceEditSheet as default } from '@/components/service-edit/service-edit-sheet';

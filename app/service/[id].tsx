@@ -1,0 +1,1 @@
+export { ServiceDetailScreen as default } from '@/components/service-detail/service-detail-screen';

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveSettings } from '@/actions/settings';
+import { useAction } from '@/hooks/use-action';
+import { usePalette } from '@/hooks/use-palette';
+import { usePreferences } from '@/hooks/use-preferences';
+import { Field, TextField } from '../form/field';
+import { FormSheet } from '../form/form-sheet';
+import { useForm } from '../form/use-form';
+import { Card, Divider } from '../ui/card';
+import { OneOf } from '../ui/choices';
+import { Icon, type IconName } from '../ui/icon';
+import { layout } from '../ui/layout';
+import { Words } from '../ui/words';
+
+function Setting({
+  icon,
+  title,
+  children,
+}: {
+  icon: IconName;
+  title: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={layout.row}>
+      <View style={[layout.centre, styles.tile, { backgroundColor: usePalette().accent }]}>
+        <Icon name={icon} size={16} color="onAccent" />
+      </View>
+      <Words style={layout.fill}>{title}</Words>
+      {children}
+    </View>
+  );
+}
+
+export function SettingsSheet(): ReactNode {
+  const act = useAction();
+  const { settings, formats } = usePreferences();
+  const form = useForm(() => settings);
+  const { problem, ...symbol } = form.field('currencySymbol');
+  const weekStarts = ([0, 1] as const).map((value) => ({
+    value,
+    title: formats.weekday(value),
+    label: formats.longWeekday(value),
+  }));
+
+  return (
+    <FormSheet
+      title="Settings"
+      form={form}
+      onSave={() => form.submit(() => act((context) => saveSettings(context, form.values)))}
+    >
+      <Card>
+        <Field label="Currency symbol" hideLabel problem={problem}>
+          <Setting icon="tag" title="Currency symbol">
+            <TextField
+              label="Currency symbol"
+              hideLabel
+              placeholder="None"
+              autoCorrect={false}
+              style={styles.control}
+              {...symbol}
+            />
+          </Setting>
+        </Field>
+        <Divider />
+        <Setting icon="calendar" title="Week starts on">
+          <View style={styles.control}>
+            <OneOf label="Week starts on" options={weekStarts} {...form.field('weekStart')} />
+          </View>
+        </Setting>
+      </Card>
+      <Card>
+        <Setting icon="smartphone" title="Your data is on this phone only" />
+        <Words kind="hint" color="muted">
+          Nothing is sent anywhere, and there is no account or backup. If you lose the phone or remove the
+          app, the records go with it.
+        </Words>
+      </Card>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 28, height: 28, borderRadius: 7 },
+  control: { width: 116 },
+});

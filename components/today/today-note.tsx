@@ -1,0 +1,39 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useNoteDrafts } from '@/hooks/use-notes';
+import { useFormats } from '@/hooks/use-preferences';
+import { useToday } from '@/hooks/use-today';
+import type { Day } from '@/libs/days';
+import { DayNoteField } from '../notes/day-note';
+
+const TYPING_ENDS_AFTER_MS = 30_000;
+
+/** Today's note. One that is being typed at midnight, or is not saved yet, stays on its own day until it is. */
+export function TodayNote(): ReactNode {
+  const today = useToday();
+  const formats = useFormats();
+  const { drafts } = useNoteDrafts();
+  const [latest, setLatest] = useState<{ date: Day; typing: boolean } | null>(null);
+  const stopTyping = (): void => setLatest((old) => old && { ...old, typing: false });
+
+  useEffect(() => {
+    if (!latest?.typing) return;
+    const stop = (): void => setLatest({ ...latest, typing: false });
+    const timer = setTimeout(stop, TYPING_ENDS_AFTER_MS);
+    const listener = AppState.addEventListener('change', stop);
+    return () => {
+      clearTimeout(timer);
+      listener.remove();
+    };
+  }, [latest]);
+
+  const date = latest && (latest.typing || drafts[latest.date]?.error) ? latest.date : today;
+  return (
+    <DayNoteField
+      date={date}
+      label={date === today ? 'Note' : `Note for ${formats.shortDay(date)}`}
+      onType={() => setLatest({ date, typing: true })}
+      onBlur={stopTyping}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { setAway } from '@/actions/away';
+import { saveDayNote } from '@/actions/notes';
+import { archiveService } from '@/actions/services';
+import { saveSettings } from '@/actions/settings';
+import { accepting, Household, MAID, openHousehold } from '@/test/household';
+
+export const SAMPLE_DAY = '2026-03-19';
+
+const subtasks = (...titles) => titles.map((title) => ({ id: title, title }));
+
+/** A household with something to show on every screen. */
+export async function ordinaryHome() {
+  const home = await new Household().open(SAMPLE_DAY, '09:00');
+  const startDate = '2026-01-01';
+  await saveSettings(home.context, { currencySymbol: '₹', weekStart: 1 });
+  await home.save('milk', { name: 'Milk', rate: '60', defaultQty: '1.5', unitLabel: 'litre', startDate });
+  await home.save('maid', { name: 'Maid', ...MAID, startDate, subtasks: subtasks('Sweep', 'Mop', 'Dishes') });
+  await home.save('paper', { name: 'Newspaper', rate: '6', unitLabel: 'copy', startDate });
+  const visits = { category: 'help', billingMode: 'perVisit', startDate };
+  await home.save('cook', { name: 'Cook', ...visits, rate: '200', startDate: '2026-03-16', autoLog: false });
+  await home.save('ironing', { name: 'Ironing', ...visits, rate: '100', frequency: 'weekly', weekdays: [1] });
+  await home.save('tiffin', { name: 'Tiffin', rate: '90', unitLabel: 'box', startDate });
+  await accepting((answer) => archiveService(home.context, 'tiffin', '2026-01-05', answer));
+  const away = { from: '2026-03-06', to: '2026-03-08', serviceIds: ['milk', 'paper'] };
+  await accepting((answer) => setAway(home.context, away, null, answer));
+  await home.log('milk', '2026-03-14', { status: 'done', qty: '3' });
+  await home.log('milk', '2026-03-17', { status: 'done', amount: '50' });
+  await home.log('maid', '2026-03-11', { status: 'done', amount: '-115' });
+  await home.log('maid', SAMPLE_DAY, { status: 'done', ticks: ['Sweep', 'Dishes'] });
+  await home.pay('milk', 'january', {
+    amount: '2790',
+    paidOn: '2026-02-02',
+    periodFrom: startDate,
+    periodTo: '2026-01-31',
+  });
+  const february = { paidOn: '2026-03-03', periodFrom: '2026-02-01', periodTo: '2026-02-28' };
+  await home.pay('milk', 'february', { ...february, amount: '2500', note: 'Cash' });
+  await home.pay('milk', 'february', { amount: '2520', note: 'Cash, and 20 the next morning' });
+  await home.pay('maid', 'wages', { amount: '6000', paidOn: '2026-03-01' });
+  await home.pay('paper', 'ahead', { amount: '600', paidOn: '2026-03-01' });
+  await home.pay('ironing', 'all', { amount: '1100', paidOn: '2026-03-16' });
+  await saveDayNote(home.context, '2026-03-11', 'Maid on leave');
+  await saveDayNote(home.context, '2026-03-14', 'Guests for the weekend');
+  return home;
+}
+
+/** Twelve services for five years, with the longest names and very large amounts. */
+export async function extremeHome() {
+  const home = await openHousehold(SAMPLE_DAY);
+  await saveSettings(home.context, { currencySymbol: 'CHF', weekStart: 0 });
+  const names = [
+    'Full-cream buffalo milk, the big steel can'.slice(0, 40),
+    'W'.repeat(40),
+    'दूध वाला भैया 🥛 <b>"ताज़ा"</b>',
+  ];
+  for (let number = 0; number < 12; number++) {
+    await home.save(['milk', 'maid'][number] ?? `service${number}`, {
+      name: names[number] ?? `Service number ${number + 1}`,
+      rate: number === 0 ? '999999.99' : String(40_000 * number),
+      defaultQty: '12.125',
+      unitLabel: 'half-gallons',
+      weekdays: number === 0 ? [0, 1, 2, 3, 4, 5, 6] : [1, 3, 4, 5],
+      startDate: `${2021 + (number % 5)}-04-01`,
+      subtasks:
+        number === 1
+          ? subtasks('Sweep the balcony, the stairs and the landing by the lift too'.slice(0, 60), 'Mop')
+          : [],
+    });
+  }
+  await home.pay('milk', 'february', { amount: '999999999.99', note: 'W'.repeat(200) });
+  await home.pay('milk', 'february', { amount: '999999999.98' });
+  await saveDayNote(home.context, '2026-03-11', 'A long note. '.repeat(38));
+  return home;
+}
