@@ -34,11 +34,11 @@ function lineText(line: StatementLine, unitLabel: string, formats: Formats): str
 
 function Line({ text, amount, total }: { text: string; amount: string; total?: boolean }): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${text}: ${amount}`} style={layout.row}>
-      <Words kind={total ? 'name' : 'hint'} style={layout.fill}>
+    <View accessible role="group" aria-label={`${text}: ${amount}`} style={layout.ledger}>
+      <Words kind={total ? 'name' : 'hint'} style={layout.ledgerText}>
         {text}
       </Words>
-      <Words kind={total ? 'amount' : 'number'} style={{ maxWidth: '60%', textAlign: 'right' }}>
+      <Words kind={total ? 'amount' : 'number'} style={layout.ledgerAmount}>
         {amount}
       </Words>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconDisc, type IconName } from './icon';
 import { layout } from './layout';
 import { Tappable } from './tappable';
@@ -21,8 +21,8 @@ export function Row({ icon, title, detail, label, onPress, status, end }: Props)
   return (
     <Tappable aria-label={label} onPress={onPress} style={layout.row}>
       <IconDisc name={icon} />
-      <View style={styles.columns}>
-        <View style={[layout.tight, styles.body]}>
+      <View style={[layout.fill, layout.ledger]}>
+        <View style={[layout.tight, layout.ledgerText]}>
           <Words kind="name">{title}</Words>
           {!!detail && (
             <Words kind="detail" color="muted">
@@ -31,22 +31,8 @@ export function Row({ icon, title, detail, label, onPress, status, end }: Props)
           )}
           {status}
         </View>
-        {end && <View style={styles.end}>{end}</View>}
+        {end && <View style={layout.ledgerAmount}>{end}</View>}
       </View>
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  // An amount too wide to share the line moves below it, whole.
-  columns: {
-    ...layout.fill,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 10,
-    rowGap: 4,
-  },
-  body: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
-  end: { marginStart: 'auto', alignItems: 'flex-end', gap: 2 },
-});

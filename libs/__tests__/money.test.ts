@@ -1,0 +1,21 @@
+import * as fc from 'fast-check';
+import { priceOfQuantity } from '@/libs/money';
+import { LIMITS } from '@/rules/limits';
+import { SEED } from '@/test/random-history';
+
+test('an amount is rounded once, half up', () => {
+  expect(priceOfQuantity(1500, 6055)).toBe(9083);
+  expect(priceOfQuantity(500, 201)).toBe(101);
+  expect(priceOfQuantity(499, 1)).toBe(0);
+});
+
+test('it is exact for every quantity and rate within the limits', () => {
+  const property = fc.property(
+    fc.nat(LIMITS.quantity),
+    fc.integer({ min: 0, max: LIMITS.money }),
+    (qty, rate) => {
+      expect(BigInt(priceOfQuantity(qty, rate))).toBe((BigInt(qty) * BigInt(rate) + 500n) / 1000n);
+    },
+  );
+  fc.assert(property, { seed: SEED, numRuns: 2000 });
+});
