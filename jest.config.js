@@ -25,7 +25,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // A file's first screen test also compiles the app.
+  testTimeout: 240_000,
   projects: [
     {
       ...shared,

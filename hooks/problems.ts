@@ -12,6 +12,9 @@ const FAULT_TEXT: Record<StorageFault, string> = {
     'Not saved: this would make your records too large for the phone to read back. Remove some notes or subtasks first.',
 };
 
+export const isReadFault = (error: unknown): boolean =>
+  error instanceof StorageError && (error.fault === 'unreadable' || error.fault === 'newer');
+
 /** Words for the householder. An exception's own text is never shown. */
 export function problemText(error: unknown, during: 'read' | 'write'): string {
   if (error instanceof Refusal) return error.message;

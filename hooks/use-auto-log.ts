@@ -1,12 +1,19 @@
 import { useState } from 'react';
 import { runAutoLog } from '@/actions/auto-log';
 import { dayOf, type Day } from '@/libs/days';
+import { isReadFault } from './problems';
 import { provided } from './provided';
 import { useAction } from './use-action';
 import { useWakeUps } from './use-today';
 
-/** `error` is why the latest run failed, or null. */
-export type AutoLog = { today: Day; error: unknown; retry: () => void };
+export type AutoLog = {
+  today: Day;
+  /** Why the latest run failed, or null. */
+  error: unknown;
+  /** Whether any run has been able to read the records. */
+  opened: boolean;
+  retry: () => void;
+};
 
 export const [AutoLogContext, useAutoLogState] = provided<AutoLog>('Auto-log');
 
@@ -18,8 +25,9 @@ export function useAutoLog(): AutoLog | null {
   function run(): void {
     const today = dayOf(new Date());
     act(runAutoLog).then(
-      () => setLatest({ today, error: null }),
-      (error: unknown) => setLatest({ today, error }),
+      () => setLatest({ today, error: null, opened: true }),
+      (error: unknown) =>
+        setLatest((old) => ({ today, error, opened: !!old?.opened || !isReadFault(error) })),
     );
   }
   useWakeUps(run);

@@ -12,7 +12,7 @@ import { offeredPaymentForm, paymentFormOf } from '@/rules/forms/payment-form';
 import { blankServiceForm, serviceFormOf } from '@/rules/forms/service-form';
 
 export const ENGLISH = { decimalSeparator: '.', currencySymbol: '' };
-export const MILK = { rate: '30', defaultQty: '2', unitLabel: 'litre' };
+export const MILK = { name: 'Milk', rate: '30', defaultQty: '2', unitLabel: 'litre' };
 export const MAID = {
   category: 'help',
   billingMode: 'fixedMonthly',

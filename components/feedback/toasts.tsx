@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/use-action';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { Button } from '../ui/button';
 
-const SHOWN_FOR_MS = 6000;
+const TIME_TO_UNDO_MS = 7000;
 /** Clears a page's title and a sheet's Cancel and Save. */
 const BELOW_HEADER = 60;
 
@@ -20,7 +20,7 @@ export function Toasts(): ReactNode {
       position="top-center"
       theme={scheme}
       offset={useSafeAreaInsets().top + BELOW_HEADER}
-      duration={SHOWN_FOR_MS}
+
       visibleToasts={1}
       toastOptions={{
         style: {
@@ -49,6 +49,9 @@ export function useOfferUndo(): (text: string, change: Undoable) => void {
     function undo(): void {
       act((context) => undoChange(context, change)).then(() => toast.dismiss(id), showFailure);
     }
-    const id = toast.success(text, { action: <Button title="Undo" onPress={undo} /> });
+    const id = toast.success(text, {
+      duration: TIME_TO_UNDO_MS,
+      action: <Button title="Undo" onPress={undo} />,
+    });
   };
 }

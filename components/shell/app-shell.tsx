@@ -51,7 +51,7 @@ function WithPreferences({ children }: Props): ReactNode {
 /** No screen is drawn before the first catch-up, so none shows an amount that is about to change. */
 function WithAutoLog({ children }: Props): ReactNode {
   const autoLog = useAutoLog();
-  if (!autoLog) return <Waiting />;
+  if (!autoLog?.opened) return <Starting error={autoLog?.error} refetch={() => autoLog?.retry()} />;
   return (
     <AutoLogContext value={autoLog}>
       <TodayContext value={autoLog.today}>{children}</TodayContext>

@@ -1,6 +1,6 @@
-import { router, useIsFocused } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/use-palette';
 import { useServicesAtOpening } from '@/hooks/use-services';
@@ -15,22 +15,22 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 
 const BAR_HEIGHT = 58;
 
-/** An app with no services opens on Services, unless a link opened another screen over the tabs. */
-function useFirstLaunch(): void {
-  const isEmpty = useServicesAtOpening().data?.length === 0;
-  const focused = useIsFocused();
-  const openServices = useEffectEvent(() => focused && router.replace('/services'));
-  useEffect(() => {
-    if (isEmpty) openServices();
-  }, [isEmpty]);
-}
-
 export function TabShell(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  useFirstLaunch();
+  const services = useServicesAtOpening();
+  const [leftToday, setLeftToday] = useState(false);
+  // An app with no services opens on Services, without a glimpse of Today first.
+  const firstLaunch = services.data?.length === 0 && !leftToday;
+  if (services.isPending) return null;
   return (
     <Tabs
+      screenLayout={({ route, children }) =>
+        firstLaunch && route.name === 'index' ? <Redirect href="/services" /> : children
+      }
+      screenListeners={({ route }) => ({
+        focus: () => firstLaunch && route.name !== 'index' && setLeftToday(true),
+      })}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
