@@ -13,9 +13,6 @@ const versioned = z.object({
   rows: z.unknown().optional(),
 });
 
-// Compiling a parser costs more than it saves on an engine that only interprets.
-z.config({ jitless: true });
-
 /**
  * Every stored value, the index included, is `{ format, count, rows }`. The count shows up a lost row, which in
  * the index would otherwise get a sound document cleaned away.

@@ -1,10 +1,13 @@
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { notifyManager, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { claimDeviceStore } from '@/db/device-store';
 import { createRepository, type Repository } from '@/db/repository';
 import { newId } from '@/libs/ids';
 import { provided } from './provided';
 
 export const [RepositoryContext, useRepository] = provided<Repository>('The repository');
+
+// A read from memory then reaches its screen before the first frame, which saves drawing that screen twice.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({

@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { dayOf, type Day } from '@/libs/days';

@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, getDaysInMonth, isExists } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isExists } from 'date-fns/isExists';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;

@@ -45,7 +45,7 @@ export function showFailure(error: unknown, subject?: string): void {
 
 export function useOfferUndo(): (text: string, change: Undoable) => void {
   const act = useAction();
-  return (text, change) => {
+  function offer(text: string, change: Undoable): void {
     function undo(): void {
       act((context) => undoChange(context, change)).then(() => toast.dismiss(id), showFailure);
     }
@@ -53,5 +53,7 @@ export function useOfferUndo(): (text: string, change: Undoable) => void {
       duration: TIME_TO_UNDO_MS,
       action: <Button title="Undo" onPress={undo} />,
     });
-  };
+  }
+  // After the frame that shows the change, since the first toast has to load the animation library.
+  return (text, change) => void requestAnimationFrame(() => setTimeout(() => offer(text, change)));
 }

@@ -21,6 +21,7 @@ function PaymentList({ payments }: { payments: Payment[] }): ReactNode {
     <FlashList
       data={payments}
       extraData={unfolded}
+      drawDistance={100}
       keyExtractor={(payment) => payment.id}
       // By default the list holds its place, which would hide a new payment above the top.
       maintainVisibleContentPosition={{ disabled: true }}

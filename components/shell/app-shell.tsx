@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { problemText } from '@/hooks/problems';
 import { AutoLogContext, useAutoLog } from '@/hooks/use-auto-log';
 import { NoteDraftsContext, useNoteSaver } from '@/hooks/use-notes';
-import { usePalette } from '@/hooks/use-palette';
+import { SchemeContext, usePalette } from '@/hooks/use-palette';
 import { PreferencesContext, usePreferencesFrom, useStoredSettings } from '@/hooks/use-preferences';
 import { createQueryClient, RepositoryContext, useOpenedRepository } from '@/hooks/use-repository';
 import { TodayContext } from '@/hooks/use-today';
@@ -63,8 +63,7 @@ function WithNoteDrafts({ children }: Props): ReactNode {
   return <NoteDraftsContext value={useNoteSaver()}>{children}</NoteDraftsContext>;
 }
 
-/** Opens the records, catches up, and then shows the screens. */
-export function AppShell({ children }: Props): ReactNode {
+function Ground({ children }: Props): ReactNode {
   const [client] = useState(createQueryClient);
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: usePalette().page }]}>
@@ -81,5 +80,14 @@ export function AppShell({ children }: Props): ReactNode {
       <Toasts />
       <StatusBar style="auto" />
     </GestureHandlerRootView>
+  );
+}
+
+/** Opens the records, catches up, and then shows the screens. */
+export function AppShell({ children }: Props): ReactNode {
+  return (
+    <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <Ground>{children}</Ground>
+    </SchemeContext>
   );
 }
