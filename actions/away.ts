@@ -1,5 +1,5 @@
 import { earlier, later, type Span } from '@/libs/days';
-import { planAway, type AwayEdit } from '@/rules/changes/away';
+import { planAway, spansOf, type AwayEdit } from '@/rules/changes/away';
 import type { ServiceHistory } from '@/rules/changes/change';
 import type { Answer } from '@/rules/changes/question';
 import { readAwayForm, type AwayForm } from '@/rules/forms/span-forms';
@@ -13,7 +13,7 @@ function changeAway(
   edit: AwayEdit,
   answer?: Answer,
 ): Promise<Outcome> {
-  const spans = [edit.drop, edit.add].filter((span) => span !== null);
+  const spans = spansOf(edit);
   const from = spans.map((span) => span.from).reduce(earlier);
   const to = spans.map((span) => span.to).reduce(later);
   return afterCatchUp(context, async (records) => {

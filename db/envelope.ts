@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { StorageError } from './storage-error';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android stores a value of over 2 MiB and then cannot read it back. */
-export const LARGEST_VALUE_BYTES = 1_900_000;
+const LARGEST_VALUE_BYTES = 1_900_000;
 const MOST_BYTES_PER_CHARACTER = 3;
 
 const versioned = z.object({

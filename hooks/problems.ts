@@ -9,7 +9,7 @@ const FAULT_TEXT: Record<StorageFault, string> = {
     'Your records were saved by a newer version of this app. Update the app to open them. Nothing has been changed.',
   openElsewhere: 'The app is already open in another tab. Close that tab, then try again.',
   tooLarge:
-    'Not saved: this would make your records too large for the phone to read back. Remove some notes or subtasks first.',
+    'Not saved: this would make your records too large for the phone to read back. Fewer subtasks, or shorter payment notes, would make room.',
 };
 
 export const isReadFault = (error: unknown): boolean =>

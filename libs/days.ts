@@ -28,8 +28,7 @@ export const firstOf = (month: Month): Day => `${month}-01`;
 export const monthNumber = (month: Month | Day): number =>
   Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
 
-export const monthAt = (number: number): Month =>
-  `${Math.floor(number / 12)}-${twoDigits((number % 12) + 1)}`;
+const monthAt = (number: number): Month => `${Math.floor(number / 12)}-${twoDigits((number % 12) + 1)}`;
 export const shiftMonth = (month: Month, by: number): Month => monthAt(monthNumber(month) + by);
 
 /** Local noon, which exists even where clocks skip midnight. */
@@ -58,6 +57,9 @@ export const compareDays = (a: Day, b: Day): number => (a < b ? -1 : a > b ? 1 :
 export const covers = (span: Span, day: Day): boolean => span.from <= day && day <= span.to;
 export const sameSpan = (a: Span, b: Span): boolean => a.from === b.from && a.to === b.to;
 
+export const withoutSpans = (spans: Span[], gone: Span[]): Span[] =>
+  spans.filter((span) => !gone.some((other) => sameSpan(other, span)));
+
 export const overlap = (a: Span, b: Span): Span => ({ from: later(a.from, b.from), to: earlier(a.to, b.to) });
 
 /** The months that a span touches, in order. */
@@ -69,9 +71,10 @@ export function monthsOf({ from, to }: Span): Month[] {
   return months;
 }
 
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
 /** The seven weekdays in the order that a calendar shows them. */
-export const weekFrom = (weekStart: number): number[] =>
-  [0, 1, 2, 3, 4, 5, 6].map((n) => (n + weekStart) % 7);
+export const weekFrom = (weekStart: number): number[] => EVERY_DAY.map((n) => (n + weekStart) % 7);
 
 /** A month as rows of seven, with null for the cells that belong to its neighbours. */
 export function weeksOf(month: Month, weekStart: number): (Day | null)[][] {

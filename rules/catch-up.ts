@@ -4,9 +4,7 @@ import type { Money } from '@/libs/money';
 import { automaticEntry } from './entry';
 import { priceForNewEntry } from './price';
 import { entryId, type LogEntry, type Moment, type Service } from './records';
-import { scheduledDates } from './schedule';
-
-export const logsItself = (service: Service): boolean => service.autoLog && !service.archived;
+import { logsItself, scheduledDates } from './schedule';
 
 export const firstUnloggedDay = ({ startDate, lastAutoLogDate }: Service): Day =>
   lastAutoLogDate === null ? startDate : later(startDate, shiftDay(lastAutoLogDate, 1));

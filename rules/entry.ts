@@ -2,7 +2,7 @@ import { covers, type Day } from '@/libs/days';
 import { ONE_UNIT, priceOfQuantity, type Money, type Quantity } from '@/libs/money';
 import { isFixed, priceForNewEntry, priceOf } from './price';
 import { entryId, type LogEntry, type Price, type Service, type Status, type Timestamp } from './records';
-import { isActive, isScheduled } from './schedule';
+import { isActive, isScheduled, logsItself } from './schedule';
 
 export function calculatedAmount(price: Price, status: Status, qty: Quantity): Money {
   if (status === 'skipped' || isFixed(price)) return 0;
@@ -41,7 +41,7 @@ export type ServiceDay = { service: Service; date: Day; entry: LogEntry | null }
 /** What the householder says of a day. */
 export type Correction = { status: Status; qty: Quantity; override: Money | null; ticks: string[] };
 
-export const usualQuantity = ({ service, entry }: Omit<ServiceDay, 'date'>): Quantity =>
+const usualQuantity = ({ service, entry }: Omit<ServiceDay, 'date'>): Quantity =>
   entry?.autoQty ?? service.defaultQty;
 
 export const priceOfDay = ({ service, date, entry }: ServiceDay): Price =>
@@ -89,7 +89,7 @@ export function entryAfterReset(service: Service, entry: LogEntry, now: Timestam
       ? automaticEntry(service, entry.date, entry.autoQty, entry, now)
       : null;
   }
-  const wouldBeLogged = service.autoLog && !service.archived && isScheduled(service, entry.date);
+  const wouldBeLogged = logsItself(service) && isScheduled(service, entry.date);
   return wouldBeLogged && entry.status !== 'extra'
     ? automaticEntry(service, entry.date, service.defaultQty, entry, now)
     : null;

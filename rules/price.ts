@@ -1,7 +1,7 @@
 import { BEGINNING, firstOf, monthOf, type Day } from '@/libs/days';
 import type { DatedPrice, Price, Service } from './records';
 
-export const isFixed = (price: Price): boolean => price.billingMode === 'fixedMonthly';
+export const isFixed = (price: Pick<Price, 'billingMode'>): boolean => price.billingMode === 'fixedMonthly';
 export const priceOf = ({ billingMode, rate }: Price): Price => ({ billingMode, rate });
 export const samePrice = (a: Price, b: Price): boolean =>
   a.billingMode === b.billingMode && a.rate === b.rate;
@@ -12,7 +12,7 @@ export const priceHistory = (service: Service): DatedPrice[] => [
   { ...priceOf(service), from: service.priceFrom },
 ];
 
-export function priceOn(service: Service, day: Day): Price {
+function priceOn(service: Service, day: Day): Price {
   if (day >= service.priceFrom) return service;
   return service.earlierPrices.filter((price) => price.from <= day).at(-1) ?? service;
 }

@@ -2,6 +2,7 @@ import {
   covers,
   dayIn,
   dayOfMonth,
+  EVERY_DAY,
   firstOf,
   FOREVER,
   later,
@@ -14,9 +15,11 @@ import {
   type Day,
   type Span,
 } from '@/libs/days';
-import type { Schedule } from './records';
+import type { Schedule, Service } from './records';
 
 const lifeOf = (schedule: Schedule): Span => ({ from: schedule.startDate, to: schedule.endDate ?? FOREVER });
+
+export const logsItself = (service: Service): boolean => service.autoLog && !service.archived;
 
 export const isActive = (schedule: Schedule, day: Day): boolean =>
   covers(lifeOf(schedule), day) && !schedule.breaks.some((pause) => covers(pause, day));
@@ -46,7 +49,7 @@ function addMonthlyDates(dates: Day[], monthDay: number, span: Span): void {
 }
 
 function addWeekdayDates(dates: Day[], weekdays: number[], span: Span): void {
-  const chosen = [0, 1, 2, 3, 4, 5, 6].map((weekday) => weekdays.includes(weekday));
+  const chosen = EVERY_DAY.map((weekday) => weekdays.includes(weekday));
   let weekday = weekdayOf(span.from);
   for (const month of monthsOf(span)) {
     const last = month === monthOf(span.to) ? dayOfMonth(span.to) : lengthOf(month);

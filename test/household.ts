@@ -11,7 +11,7 @@ import { entryFormOf } from '@/rules/forms/entry-form';
 import { offeredPaymentForm, paymentFormOf } from '@/rules/forms/payment-form';
 import { blankServiceForm, serviceFormOf } from '@/rules/forms/service-form';
 
-export const ENGLISH = { decimalSeparator: '.', currencySymbol: '' };
+const ENGLISH = { decimalSeparator: '.', currencySymbol: '' };
 export const MILK = { name: 'Milk', rate: '30', defaultQty: '2', unitLabel: 'litre' };
 export const MAID = {
   category: 'help',

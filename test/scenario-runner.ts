@@ -5,8 +5,9 @@ import { removeFutureEntries } from '@/actions/clock';
 import { resetEntry } from '@/actions/entries';
 import { deletePayment } from '@/actions/payments';
 import { archiveService, deleteService, restoreService } from '@/actions/services';
-import { readAnalysis } from '@/actions/views/analysis';
-import { readTotals } from '@/actions/views/balances';
+import { readAllTotals } from '@/actions/views/balances';
+import { sumOf } from '@/libs/lists';
+import { through } from '@/rules/balance';
 import { scheduledDates } from '@/rules/schedule';
 import { accepting, Household } from './household';
 import { parseStep, parseStory } from './scenario-format';
@@ -23,6 +24,12 @@ async function serviceOf(home, label) {
   const service = await home.repository.getService(label);
   if (!service) throw new Error(`There is no service "${label}".`);
   return service;
+}
+
+/** A figure of one service or of all, as the Services list and Analysis read it. A deleted service has none. */
+async function total(home, label, span, figure) {
+  const rows = await home.read(readAllTotals, span);
+  return sumOf(rows, (row) => (label === undefined || row.service.id === label ? row[figure] : 0));
 }
 
 const ACTIONS = {
@@ -57,20 +64,19 @@ const CHECKS = {
     else expect(entry).toMatchObject({ ...is, qty: scaled(is.qty, 3), amount: hundredths(is.amount) });
   },
   async range(home, { service, from, to, entries, ...amounts }) {
-    const totals = service
-      ? await home.read(readTotals, await serviceOf(home, service), { from, to })
-      : await home.read(readAnalysis, { from, to });
     for (const [figure, amount] of Object.entries(amounts)) {
-      expect({ [figure]: totals[figure] }).toEqual({ [figure]: hundredths(amount) });
+      expect({ [figure]: await total(home, service, { from, to }, figure) }).toEqual({
+        [figure]: hundredths(amount),
+      });
     }
     if (entries !== undefined)
       expect((await home.repository.logsInRange(from, to, service)).length).toBe(entries);
   },
   async owed(home, { service, amount }) {
-    expect(await home.owed((await serviceOf(home, service)).id)).toBe(hundredths(amount));
+    expect(await total(home, service, through(home.today), 'balance')).toBe(hundredths(amount));
   },
   async revisions(home, { payment, oldAmounts }) {
-    const { revisions } = await home.repository.getPayment(payment);
+    const revisions = (await home.repository.getPayment(payment))?.revisions ?? [];
     expect(revisions.map((revision) => revision.oldAmount)).toEqual(oldAmounts.map(hundredths));
   },
 };
@@ -83,8 +89,15 @@ export function runStep(home, step) {
 
 export async function replay(story, store) {
   const home = new Household(store);
+  const labels = { service: new Set(), payment: new Set() };
   for (const [index, step] of parseStory(story).steps.entries()) {
     try {
+      if (step.do === 'add') labels.service.add(step.service);
+      if (step.do === 'pay') labels.payment.add(step.payment);
+      for (const [kind, known] of Object.entries(labels)) {
+        if (kind in step && !known.has(step[kind]))
+          throw new Error(`The story has no ${kind} "${step[kind]}".`);
+      }
       await runStep(home, step);
     } catch (error) {
       throw new Error(`Step ${index + 1}, ${JSON.stringify(step)}:\n${error.message}`);

@@ -14,6 +14,7 @@ test.each([
   ['an unknown check', { expect: 'luck' }],
   ['an unknown field', { do: 'edit', service: 'milk', colour: 'white' }],
   ['an unknown service', { do: 'edit', service: 'paper', rate: '1' }],
+  ['a check of an unknown service', { expect: 'owed', service: 'paper', amount: '0' }],
   ['a range that checks nothing', { expect: 'range', from: '2026-03-01', to: '2026-03-31' }],
 ])('the runner fails on %s', async (_, step) => {
   await expect(replay(endingIn(step))).rejects.toThrow('Step 3');

@@ -120,6 +120,14 @@ test('an archived service is restored before it is edited, and a same-day restor
   expect((await home.repository.getService('milk')).breaks).toEqual([]);
 });
 
+test('archiving and restoring just after travel west does not lose the day that was already logged', async () => {
+  const home = await (await withMilk('2026-03-10', '2026-03-01')).open('2026-03-09');
+  await archive(home, '2026-03-09');
+  await restore(home, false);
+  await home.open('2026-03-11');
+  expect(await home.owed('milk')).toBe(11 * 60_00);
+});
+
 test('turning auto-log on asks only if scheduled days are empty', async () => {
   const home = await withMilk('2026-03-05', '2026-03-04', { autoLog: false });
   await home.log('milk', '2026-03-04', { status: 'skipped' });

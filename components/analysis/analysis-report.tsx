@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import type { Analysis } from '@/actions/views/analysis';
 import { useFormats } from '@/hooks/use-preferences';
 import { Section } from '../ui/card';
@@ -11,6 +11,8 @@ import { ServiceTable } from './service-table';
 export function AnalysisReport({ analysis }: { analysis: Analysis }): ReactNode {
   const formats = useFormats();
   const { span, rows, trend, cutMonths } = analysis;
+  // The totals get a frame of their own, as the charts first have to load their library.
+  const totalsAreShown = useDeferredValue(true, false);
   return (
     <>
       <TotalsCard
@@ -32,9 +34,8 @@ export function AnalysisReport({ analysis }: { analysis: Analysis }): ReactNode 
           text={`Monthly rates count in full for ${cutMonths.map(formats.month).join(' and ')}, which this range covers in part.`}
         />
       )}
-      {rows.length === 0 ? (
-        <Notice tone="info" text="Nothing was logged or paid in this range." />
-      ) : (
+      {rows.length === 0 && <Notice tone="info" text="Nothing was logged or paid in this range." />}
+      {rows.length > 0 && totalsAreShown && (
         <>
           <Section title="Cost by service">
             <CostBars rows={rows} />

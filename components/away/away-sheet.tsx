@@ -6,7 +6,7 @@ import { sameSpan, type Span } from '@/libs/days';
 import { toggled } from '@/libs/lists';
 import type { AwayForm } from '@/rules/forms/span-forms';
 import type { Service } from '@/rules/records';
-import { useAskingAction } from '../feedback/confirm';
+import { useAskingAction } from '../feedback/use-asking-action';
 import { SpanFields } from '../form/day-field';
 import { Field } from '../form/field';
 import { FormSheet } from '../form/form-sheet';

@@ -10,7 +10,7 @@ import { isDay, type Day } from '@/libs/days';
 import { toggled } from '@/libs/lists';
 import { dayProblem, entryFormOf } from '@/rules/forms/entry-form';
 import { STATUSES } from '@/rules/records';
-import { useOfferUndo } from '../feedback/toasts';
+import { useOfferUndo } from '../feedback/use-offer-undo';
 import { Field, TextField } from '../form/field';
 import { FormSheet } from '../form/form-sheet';
 import { MissingSheet, SheetLoader } from '../form/sheet-loader';

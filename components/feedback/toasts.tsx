@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
-import { undoChange, type Undoable } from '@/actions/entries';
 import { TYPE } from '@/constants/sizes';
 import { problemText } from '@/hooks/problems';
-import { useAction } from '@/hooks/use-action';
 import { usePalette, useScheme } from '@/hooks/use-palette';
-import { Button } from '../ui/button';
 
-const TIME_TO_UNDO_MS = 7000;
 /** Clears a page's title and a sheet's Cancel and Save. */
 const BELOW_HEADER = 60;
 
@@ -41,19 +37,4 @@ export function Toasts(): ReactNode {
 /** For a write that has no form to show its problem in. */
 export function showFailure(error: unknown, subject?: string): void {
   toast.error((subject ? `${subject}: ` : '') + problemText(error, 'write'));
-}
-
-export function useOfferUndo(): (text: string, change: Undoable) => void {
-  const act = useAction();
-  function offer(text: string, change: Undoable): void {
-    function undo(): void {
-      act((context) => undoChange(context, change)).then(() => toast.dismiss(id), showFailure);
-    }
-    const id = toast.success(text, {
-      duration: TIME_TO_UNDO_MS,
-      action: <Button title="Undo" onPress={undo} />,
-    });
-  }
-  // After the frame that shows the change, since the first toast has to load the animation library.
-  return (text, change) => void requestAnimationFrame(() => setTimeout(() => offer(text, change)));
 }

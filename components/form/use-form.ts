@@ -66,7 +66,8 @@ export function useForm<Values extends object>(start: () => Values): Form<Values
     job().then(
       (result) => {
         stage.current = result === false ? 'editing' : 'done';
-        if (result !== false) leave();
+        // A sheet that was closed during a slow save must not close the screen behind it too.
+        if (result !== false && navigation.isFocused()) leave();
       },
       (error: unknown) => {
         stage.current = 'editing';

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { restoreService } from '@/actions/services';
 import { useFormats } from '@/hooks/use-preferences';
-import { FOREVER, shiftDay } from '@/libs/days';
+import { shiftDay } from '@/libs/days';
+import { breakSinceArchiving } from '@/rules/changes/archive';
 import type { Service } from '@/rules/records';
-import { useAskingAction } from '../feedback/confirm';
+import { useAskingAction } from '../feedback/use-asking-action';
 import { showFailure } from '../feedback/toasts';
 import { useDeleteService } from '../services/use-delete-service';
 import { returnToServices } from '../shell/links';
@@ -16,7 +17,7 @@ export function ArchivedNotice({ service }: { service: Service }): ReactNode {
   const formats = useFormats();
   const actAsking = useAskingAction();
   const deleteAsking = useDeleteService();
-  const stopped = service.breaks.find((pause) => pause.to === FOREVER);
+  const stopped = breakSinceArchiving(service);
   const lastDay = stopped ? ` Its last day was ${formats.day(shiftDay(stopped.from, -1))}.` : '';
 
   function restore(): void {

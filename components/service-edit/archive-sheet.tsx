@@ -8,7 +8,7 @@ import type { Question } from '@/rules/changes/question';
 import { isFixed } from '@/rules/price';
 import type { Service } from '@/rules/records';
 import { Refusal } from '@/rules/refusal';
-import { useAskingAction } from '../feedback/confirm';
+import { useAskingAction } from '../feedback/use-asking-action';
 import { impactText, owedAfter } from '../feedback/question-text';
 import { DayField } from '../form/day-field';
 import { FormSheet } from '../form/form-sheet';

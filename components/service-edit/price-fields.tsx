@@ -27,7 +27,7 @@ function CorrectEarlierDays({ form, stored }: Props & { stored: Service }): Reac
   const formats = useFormats();
   const { correctFrom, billingMode } = form.values;
   const first = firstOf(monthOf(today));
-  const byMonth = isFixed(stored) || billingMode === 'fixedMonthly';
+  const byMonth = isFixed(stored) || isFixed({ billingMode });
   return (
     <>
       <SwitchRow

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { usePreferences } from '@/hooks/use-preferences';
-import type { StoredService } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
-import { weekdayOf, weekFrom } from '@/libs/days';
+import { EVERY_DAY, weekdayOf, weekFrom } from '@/libs/days';
 import { toggled } from '@/libs/lists';
-import { EVERY_DAY, scheduleOfForm, type ServiceForm } from '@/rules/forms/service-form';
-import type { Frequency } from '@/rules/records';
-import { previewSchedule } from '@/rules/schedule-preview';
+import type { ServiceForm } from '@/rules/forms/service-form';
+import type { Frequency, Service } from '@/rules/records';
 import { Field } from '../form/field';
 import type { Form } from '../form/use-form';
-import { Card } from '../ui/card';
 import { AnyOf, OneOf, type Option } from '../ui/choices';
-import { layout } from '../ui/layout';
 import { Words } from '../ui/words';
 
 const FREQUENCY_OPTIONS: Option<Frequency>[] = [
@@ -25,29 +21,7 @@ const MONTH_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
   label: `Day ${index + 1}`,
 }));
 
-type Props = { form: Form<ServiceForm>; stored: StoredService | null };
-
-export function NextDates({ form, stored }: Props): ReactNode {
-  const { formats } = usePreferences();
-  const today = useToday();
-  const schedule = scheduleOfForm(form.values, stored?.service ?? null);
-  if (!schedule) return null;
-  const saved = stored && { schedule: stored.service, entries: stored.entriesThisMonth };
-  const { nextDates, oddCountThisMonth: count } = previewSchedule(schedule, saved, today);
-  return (
-    <Card style={layout.tight}>
-      <Words kind="name">Next dates</Words>
-      <Words kind="hint" color="muted">
-        {nextDates.map(formats.shortDay).join(' · ') || 'None'}
-      </Words>
-      {count !== null && (
-        <Words kind="hint" color="warning">
-          This month would have {count === 0 ? 'no entry' : `${count} entries`}.
-        </Words>
-      )}
-    </Card>
-  );
-}
+type Props = { form: Form<ServiceForm>; stored: Service | null };
 
 export function ScheduleFields({ form, stored }: Props): ReactNode {
   const { formats, settings } = usePreferences();
@@ -64,7 +38,7 @@ export function ScheduleFields({ form, stored }: Props): ReactNode {
     const usual = next === 'weekly' ? [weekdayOf(today)] : EVERY_DAY;
     form.set({
       frequency: next,
-      weekdays: next === stored?.service.frequency ? stored.service.weekdays : usual,
+      weekdays: next === stored?.frequency ? stored.weekdays : usual,
     });
   }
 

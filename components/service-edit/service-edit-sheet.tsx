@@ -8,7 +8,7 @@ import { isDay } from '@/libs/days';
 import { newId } from '@/libs/ids';
 import { blankServiceForm, serviceFormOf } from '@/rules/forms/service-form';
 import type { Category } from '@/rules/records';
-import { useAskingAction } from '../feedback/confirm';
+import { useAskingAction } from '../feedback/use-asking-action';
 import { Field, TextField } from '../form/field';
 import { FormSheet } from '../form/form-sheet';
 import { SheetLoader } from '../form/sheet-loader';
@@ -27,8 +27,9 @@ import { OneOf, type Option } from '../ui/choices';
 import { layout } from '../ui/layout';
 import { SwitchRow } from '../ui/switch-row';
 import { DateFields } from './date-fields';
+import { NextDates } from './next-dates';
 import { PriceFields } from './price-fields';
-import { NextDates, ScheduleFields } from './schedule-fields';
+import { ScheduleFields } from './schedule-fields';
 import { SubtaskFields } from './subtask-fields';
 
 const EDIT_TITLE = 'Edit service';
@@ -72,9 +73,9 @@ function ServiceEditor({ stored }: { stored: StoredService | null }): ReactNode 
         <OneOf label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} />
       </Field>
       <PriceFields form={form} stored={service} />
-      <ScheduleFields form={form} stored={stored} />
+      <ScheduleFields form={form} stored={service} />
       <DateFields form={form} stored={service} />
-      <NextDates form={form} stored={stored} />
+      <NextDates values={values} stored={stored} />
       <SwitchRow label="Auto-log" hint="Scheduled days log themselves as done" {...form.field('autoLog')} />
       <SubtaskFields form={form} />
       {service && (

@@ -1,6 +1,9 @@
-import { FOREVER, later, shiftDay, type Day } from '@/libs/days';
-import type { Moment } from '../records';
+import { FOREVER, later, shiftDay, type Day, type Span } from '@/libs/days';
+import type { Moment, Service } from '../records';
 import { applyChange, type ServiceChange, type ServiceHistory } from './change';
+
+export const breakSinceArchiving = (service: Service): Span | undefined =>
+  service.breaks.find((pause) => pause.to === FOREVER);
 
 /** Starts a break with no end on the day after `lastDay`. It always asks, to show the final amount. */
 export function planArchive(before: ServiceHistory, lastDay: Day, moment: Moment): ServiceChange {
@@ -17,7 +20,7 @@ export function planArchive(before: ServiceHistory, lastDay: Day, moment: Moment
 /** Ends that break yesterday, or drops it if the householder says that the service `ran`. */
 export function planRestore(before: ServiceHistory, ran: boolean, moment: Moment): ServiceChange {
   const old = before.service;
-  const open = old.breaks.find((pause) => pause.to === FOREVER);
+  const open = breakSinceArchiving(old);
   const gap = open && open.from < moment.today ? { from: open.from, to: shiftDay(moment.today, -1) } : null;
   const service = {
     ...old,

@@ -1,9 +1,9 @@
-import type { Span } from '@/libs/days';
-import { logsItself, loggedThrough, missingEntries } from '../catch-up';
+import { shiftDay, type Day, type Span } from '@/libs/days';
+import { loggedThrough, missingEntries } from '../catch-up';
 import { automaticEntry, repriced } from '../entry';
 import { samePrice, type PriceChange } from '../price';
 import type { LogEntry, Moment, Service } from '../records';
-import { isActive } from '../schedule';
+import { isActive, logsItself, scheduledDates } from '../schedule';
 import { impactOf, type Impact } from './impact';
 
 /** A service with its entries, before a change. */
@@ -38,6 +38,16 @@ function entryUnder({ service, reprices }: Intent, entry: LogEntry, { now }: Mom
 }
 
 /**
+ * After travel west, auto-log has already passed tomorrow. A day like that which the change makes active cannot be
+ * filled yet, so auto-log is set back to log it when it comes.
+ */
+function awaitingReopenedDays(old: Service, service: Service, today: Day): Service {
+  const ahead = scheduledDates(service, shiftDay(today, 1), service.lastAutoLogDate ?? today);
+  const reopened = ahead.find((day) => !isActive(old, day));
+  return reopened ? { ...service, lastAutoLogDate: shiftDay(reopened, -1) } : service;
+}
+
+/**
  * Brings the entries in line with the changed service: prices, active days and away ranges first, then the fills.
  * Every change to a service ends here. `before` is null for a new one.
  */
@@ -55,7 +65,10 @@ export function applyChange(before: ServiceHistory | null, intent: Intent, momen
   if (intent.fill && logsItself(service)) {
     const spans = [...intent.fill, { from: moment.today, to: moment.today }];
     write = write.concat(missingEntries(service, spans, new Set(entries.map((entry) => entry.id)), moment));
-    service = loggedThrough(service, moment.today);
+    service = loggedThrough(
+      before ? awaitingReopenedDays(before.service, service, moment.today) : service,
+      moment.today,
+    );
   }
 
   const impact = impactOf(before, { service, write, remove }, moment.today);

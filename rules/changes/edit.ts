@@ -1,4 +1,4 @@
-import { BEGINNING, daysBetween, later, sameSpan, shiftDay, type Day, type Span } from '@/libs/days';
+import { BEGINNING, daysBetween, later, shiftDay, withoutSpans, type Day, type Span } from '@/libs/days';
 import { firstUnloggedDay, missingEntries } from '../catch-up';
 import { LIMITS, MONEY_LIMIT_TEXT } from '../limits';
 import { changePrice } from '../price';
@@ -84,18 +84,17 @@ export function planEdit(
   if (old.archived) throw new Refusal('Restore this service before you edit it.');
 
   const { service: priced, reprices } = changePrice(old, terms, correctFrom, today);
-  const isRemoved = (pause: Span): boolean => removedBreaks.some((removed) => sameSpan(removed, pause));
   const service: Service = {
     ...priced,
     ...terms,
-    breaks: old.breaks.filter((pause) => !isRemoved(pause)),
+    breaks: withoutSpans(old.breaks, removedBreaks),
     savedOn: later(old.savedOn, today),
   };
 
   const startsEarlier = terms.startDate < old.startDate;
   const afterEnd = daysPastOldEnd(old, terms, today);
   const whileOff = daysWhileOff(before, service, moment);
-  const reopened = [...old.breaks.filter(isRemoved), ...(afterEnd?.ran ? [afterEnd.span] : [])];
+  const reopened = [...withoutSpans(old.breaks, service.breaks), ...(afterEnd?.ran ? [afterEnd.span] : [])];
   const unknown = afterEnd && !afterEnd.ran ? afterEnd.span : null;
   const gap = gapToAskAbout(unknown, whileOff);
 

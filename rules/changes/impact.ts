@@ -23,7 +23,7 @@ export type Impact = {
   altersCost: boolean;
 };
 
-export const noImpact = (): Impact => ({
+const noImpact = (): Impact => ({
   added: 0,
   changed: 0,
   removed: 0,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayOfMonth, isDay, sameSpan, type Day, type Span } from '@/libs/days';
+import { dayOfMonth, EVERY_DAY, isDay, withoutSpans, type Day, type Span } from '@/libs/days';
 import { ONE_UNIT } from '@/libs/money';
 import type { ServiceEdit, ServiceTerms } from '../changes/edit';
 import { calculatedAmount } from '../entry';
@@ -28,16 +28,14 @@ import {
 
 export type SubtaskDraft = { id: string; title: string };
 
-export type ServiceForm = Omit<ServiceTerms, 'rate' | 'defaultQty' | 'monthDay'> & {
+export type ServiceForm = Omit<ServiceTerms, 'rate' | 'defaultQty'> & {
   rate: string;
   defaultQty: string;
-  monthDay: number;
   correctFrom: Day | null;
   removedBreaks: Span[];
   subtasks: SubtaskDraft[];
 };
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const TOO_MANY_SUBTASKS = `A service can have at most ${LIMITS.subtasks} subtasks.`;
 
 export function blankServiceForm(id: string, { today, habits }: Reading): ServiceForm {
@@ -84,7 +82,7 @@ export function serviceFormOf(service: Service, subtasks: Subtask[], { habits }:
 }
 
 export const remainingBreaks = (form: ServiceForm, stored: Service | null): Span[] =>
-  (stored?.breaks ?? []).filter((pause) => !form.removedBreaks.some((removed) => sameSpan(removed, pause)));
+  withoutSpans(stored?.breaks ?? [], form.removedBreaks);
 
 /** The schedule as typed so far, or null while its dates are incomplete. */
 export function scheduleOfForm(form: ServiceForm, stored: Service | null): Schedule | null {
