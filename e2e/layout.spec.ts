@@ -13,6 +13,7 @@ function layoutFaults() {
   const texts = [...document.querySelectorAll('[dir="auto"]')].filter(shown).filter((element) => {
     const { left, right } = element.getBoundingClientRect();
     return (
+      (element.tagName === 'TEXTAREA' && element.scrollHeight > element.clientHeight + 1) ||
       left < 0 ||
       right > innerWidth + 0.5 ||
       (element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1)

@@ -59,7 +59,7 @@ type OneOfProps<T> = {
 
 export function OneOf<T>({ label, options, value, onChange, shape = 'segment' }: OneOfProps<T>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, shape !== 'segment' && styles.wrapping]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, shape === 'round' && styles.wrapping]}>
       {options.map((option) => (
         <Choice
           key={option.title}
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   segment: { flex: 1, borderRadius: RADIUS.input },
-  pill: { flexGrow: 1 },
+  pill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
   round: { minWidth: TARGET + 1 },
   box: { paddingHorizontal: 12, maxWidth: '100%' },
 });
