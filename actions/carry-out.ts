@@ -1,7 +1,7 @@
 import type { Records } from '@/db/repository';
 import { sameData } from '@/libs/lists';
 import type { Money } from '@/libs/money';
-import { questionFor, type Answer, type Plan, type Question } from '@/rules/changes/question';
+import { weigh, type Answer, type Plan, type Question } from '@/rules/changes/question';
 import type { Subtask } from '@/rules/records';
 
 /** Null once the change is saved. A question means that nothing was, and that the call needs its answer. */
@@ -15,11 +15,10 @@ export async function carryOut(
   { plan, owedBefore, subtasks }: Proposal,
   answer: Answer | undefined,
 ): Promise<Outcome> {
-  const unfilled = plan(false);
-  const question = questionFor(plan, unfilled, owedBefore);
+  const { question, unfilled, filled } = weigh(plan, owedBefore);
   if (question && !sameData(question, answer?.question)) return question;
 
-  for (const { service, write, remove } of question?.gap && answer?.fillGap ? plan(true) : unfilled) {
+  for (const { service, write, remove } of answer?.fillGap ? filled : unfilled) {
     await records.changeLogs(write, remove);
     await records.saveService(service, subtasks);
   }

@@ -4,7 +4,7 @@ import type { Money } from '@/libs/money';
 import { planArchive, planRestore } from '@/rules/changes/archive';
 import type { ServiceChange, ServiceHistory } from '@/rules/changes/change';
 import { planEdit } from '@/rules/changes/edit';
-import { questionFor, type Answer, type Question } from '@/rules/changes/question';
+import { weigh, type Answer, type Question } from '@/rules/changes/question';
 import { readServiceForm, type ServiceForm } from '@/rules/forms/service-form';
 import { readLastDay } from '@/rules/forms/span-forms';
 import { LIMITS } from '@/rules/limits';
@@ -65,7 +65,7 @@ export async function previewArchive(
     today,
     now: 0,
   });
-  return questionFor(plan, plan(false), owedBefore);
+  return weigh(plan, owedBefore).question;
 }
 
 export const archiveService = (

@@ -17,7 +17,8 @@ export function previewSchedule(
   today: Day,
 ): SchedulePreview {
   const firstOpenDay = saved?.entries.some((entry) => entry.date === today) ? shiftDay(today, 1) : today;
-  const nextDates = activeSpans(schedule)
+  const active = activeSpans(schedule);
+  const nextDates = active
     .flatMap((span) => {
       const from = later(span.from, firstOpenDay);
       return scheduledDates({ ...schedule, endDate: span.to }, from, shiftDayByMonths(from, DATES_SHOWN + 1));
@@ -25,7 +26,7 @@ export function previewSchedule(
     .slice(0, DATES_SHOWN);
 
   const month = spanOf(monthOf(today));
-  const runsThisMonth = activeSpans(schedule).some((span) => span.from <= month.to && span.to >= month.from);
+  const runsThisMonth = active.some((span) => span.from <= month.to && span.to >= month.from);
   if (schedule.frequency !== 'monthly' || !runsThisMonth) return { nextDates, oddCountThisMonth: null };
 
   const kept = (saved?.entries ?? []).filter((entry) =>

@@ -2,6 +2,7 @@ import { compareDays, spanOf, type Day, type Month } from '@/libs/days';
 import { groupBy, sumOf } from '@/libs/lists';
 import type { Money, Quantity } from '@/libs/money';
 import { fixedCost } from './balance';
+import { priceOf } from './price';
 import type { LogEntry, Payment, Price, Service } from './records';
 
 /** `amount` is what the line adds to the balance. */
@@ -27,9 +28,9 @@ function likeDayLines(entries: LogEntry[]): StatementLine[] {
   return [...groupBy(entries, likeness).values()].flatMap((alike): StatementLine[] => {
     const [first] = alike;
     if (!first) return [];
-    const { qty, billingMode, rate } = first;
+
     const amount = sumOf(alike, (entry) => entry.amount);
-    return [{ kind: 'likeDays', days: alike.length, qty, price: { billingMode, rate }, amount }];
+    return [{ kind: 'likeDays', days: alike.length, qty: first.qty, price: priceOf(first), amount }];
   });
 }
 

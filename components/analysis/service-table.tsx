@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ServiceTotals } from '@/actions/views/balances';
 import { useFormats } from '@/hooks/use-preferences';
+import { markedName } from '../services/service-text';
 import { Card, Divider } from '../ui/card';
 import { Words } from '../ui/words';
 
@@ -18,7 +19,7 @@ function TableRow({
     ['Units', formats.quantity(units, service.unitLabel)],
     ['Visits', formats.number(visits)],
   ];
-  const name = service.archived ? `${service.name} (archived)` : service.name;
+  const name = markedName(service);
   return (
     <View
       accessible

@@ -9,6 +9,7 @@ import { EntryRow } from '../entries/entry-row';
 import { Field } from '../form/field';
 import { MissingSheet } from '../form/sheet-loader';
 import { DayNoteField } from '../notes/day-note';
+import { markedName } from '../services/service-text';
 import { NO_SUCH_DATE, openEntry, useLinkParam } from '../shell/links';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -40,7 +41,7 @@ function DayEntries({ date, rows }: { date: Day; rows: DayRow[] }): ReactNode {
             {open.map(({ service }) => (
               <Button
                 key={service.id}
-                title={service.archived ? `${service.name} (archived)` : service.name}
+                title={markedName(service)}
                 label={`Add an entry for ${service.name}`}
                 icon="plus"
                 look="card"

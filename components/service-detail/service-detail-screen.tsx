@@ -93,9 +93,7 @@ function Details({
         <Section title="Subtasks">
           <Card>
             {subtasks.map(({ id, title }) => (
-              <Words key={id} testID="subtask">
-                {title}
-              </Words>
+              <Words key={id}>{title}</Words>
             ))}
           </Card>
         </Section>

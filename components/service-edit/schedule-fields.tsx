@@ -7,6 +7,7 @@ import type { ServiceForm } from '@/rules/forms/service-form';
 import type { Frequency, Service } from '@/rules/records';
 import { Field } from '../form/field';
 import type { Form } from '../form/use-form';
+import { weekdayOption } from '../services/service-text';
 import { AnyOf, OneOf, type Option } from '../ui/choices';
 import { Words } from '../ui/words';
 
@@ -27,11 +28,7 @@ export function ScheduleFields({ form, stored }: Props): ReactNode {
   const { formats, settings } = usePreferences();
   const today = useToday();
   const { frequency, weekdays } = form.values;
-  const weekdayOptions = weekFrom(settings.weekStart).map((value) => ({
-    value,
-    title: formats.weekday(value),
-    label: formats.longWeekday(value),
-  }));
+  const weekdayOptions = weekFrom(settings.weekStart).map((value) => weekdayOption(value, formats));
 
   function setFrequency(next: Frequency): void {
     if (next === frequency) return;

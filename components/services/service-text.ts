@@ -1,10 +1,19 @@
 import { weekFrom } from '@/libs/days';
 import type { Preferences } from '@/hooks/use-preferences';
 import type { Formats } from '@/libs/formats';
-import type { Category, Price, Schedule } from '@/rules/records';
+import type { Category, Price, Schedule, Service } from '@/rules/records';
+import type { Option } from '../ui/choices';
 import type { IconName } from '../ui/icon';
 
 export const CATEGORY_ICON: Record<Category, IconName> = { help: 'home', delivery: 'package' };
+
+export const markedName = ({ name, archived }: Service): string => (archived ? `${name} (archived)` : name);
+
+export const weekdayOption = <Weekday extends number>(value: Weekday, formats: Formats): Option<Weekday> => ({
+  value,
+  title: formats.weekday(value),
+  label: formats.longWeekday(value),
+});
 
 /** "per litre", "per visit" or "per month". */
 export const perWhat = ({ billingMode }: Pick<Price, 'billingMode'>, unitLabel: string): string =>

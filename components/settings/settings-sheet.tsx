@@ -7,6 +7,7 @@ import { usePreferences } from '@/hooks/use-preferences';
 import { Field, TextField } from '../form/field';
 import { FormSheet } from '../form/form-sheet';
 import { useForm } from '../form/use-form';
+import { weekdayOption } from '../services/service-text';
 import { Card, Divider } from '../ui/card';
 import { OneOf } from '../ui/choices';
 import { Icon, type IconName } from '../ui/icon';
@@ -38,11 +39,7 @@ export function SettingsSheet(): ReactNode {
   const { settings, formats } = usePreferences();
   const form = useForm(() => settings);
   const { problem, ...symbol } = form.field('currencySymbol');
-  const weekStarts = ([0, 1] as const).map((value) => ({
-    value,
-    title: formats.weekday(value),
-    label: formats.longWeekday(value),
-  }));
+  const weekStarts = ([0, 1] as const).map((value) => weekdayOption(value, formats));
 
   return (
     <FormSheet

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useNoteDrafts } from '@/hooks/use-notes';
 import { useFormats } from '@/hooks/use-preferences';
@@ -14,18 +14,18 @@ export function TodayNote(): ReactNode {
   const formats = useFormats();
   const { drafts } = useNoteDrafts();
   const [latest, setLatest] = useState<{ date: Day; typing: boolean } | null>(null);
-  const stopTyping = (): void => setLatest((old) => old && { ...old, typing: false });
+  const stopTyping = useCallback(() => setLatest((old) => old && { ...old, typing: false }), []);
 
   useEffect(() => {
     if (!latest?.typing) return;
-    const stop = (): void => setLatest({ ...latest, typing: false });
-    const timer = setTimeout(stop, TYPING_ENDS_AFTER_MS);
-    const listener = AppState.addEventListener('change', stop);
+
+    const timer = setTimeout(stopTyping, TYPING_ENDS_AFTER_MS);
+    const listener = AppState.addEventListener('change', stopTyping);
     return () => {
       clearTimeout(timer);
       listener.remove();
     };
-  }, [latest]);
+  }, [latest, stopTyping]);
 
   const date = latest && (latest.typing || drafts[latest.date]?.error) ? latest.date : today;
   return (

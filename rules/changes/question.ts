@@ -20,17 +20,18 @@ export type Plan = (fillGap: boolean) => ServiceChange[];
 const impactOfAll = (changes: ServiceChange[]): Impact =>
   combinedImpact(changes.map((change) => change.impact));
 
-/** `unfilled` is `plan(false)`, which the caller needs too. */
-export function questionFor(
-  plan: Plan,
-  unfilled: ServiceChange[],
-  owedBefore: Money | null,
-): Question | null {
+/** `filled` is what a Yes about the gap saves. Without a gap it is the same as `unfilled`. */
+export type Weighed = { question: Question | null; unfilled: ServiceChange[]; filled: ServiceChange[] };
+
+export function weigh(plan: Plan, owedBefore: Money | null): Weighed {
+  const unfilled = plan(false);
   const gap = unfilled.find((change) => change.gap)?.gap;
-  if (!gap && !unfilled.some((change) => change.asks)) return null;
-  return {
+  const filled = gap ? plan(true) : unfilled;
+  if (!gap && !unfilled.some((change) => change.asks)) return { question: null, unfilled, filled };
+  const question = {
     impact: impactOfAll(unfilled),
-    gap: gap ? { ...gap, impactIfFilled: impactOfAll(plan(true)) } : null,
+    gap: gap ? { ...gap, impactIfFilled: impactOfAll(filled) } : null,
     owedBefore,
   };
+  return { question, unfilled, filled };
 }

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import type { Day } from '@/libs/days';
 import type { Money } from '@/libs/money';
 import { calculatedAmount, priceOfDay, standingCorrection, type Correction, type ServiceDay } from '../entry';
-import { LIMITS, MONEY_LIMIT_TEXT, QUANTITY_LIMIT_TEXT } from '../limits';
+import { LIMITS, QUANTITY_LIMIT_TEXT } from '../limits';
 import { isFixed } from '../price';
 import { STATUSES, type LogEntry, type Status } from '../records';
 import { Refusal } from '../refusal';
 import {
+  checkProduct,
   moneyField,
   pastDayField,
   quantityField,
@@ -78,8 +79,6 @@ export function checkEntry(entry: LogEntry, day: ServiceDay, today: Day): LogEnt
   if (entry.qty > LIMITS.quantity) {
     throw Refusal.atFields({ qty: `The quantity can be at most ${QUANTITY_LIMIT_TEXT}.` });
   }
-  if (entry.amount > LIMITS.money) {
-    throw Refusal.atFields({ qty: `Quantity × rate can be at most ${MONEY_LIMIT_TEXT}.` });
-  }
+  checkProduct(entry.amount, 'qty');
   return entry;
 }

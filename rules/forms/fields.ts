@@ -70,6 +70,12 @@ export const moneyField = (rule: NumberRule, habits: NumberHabits): z.ZodType<Mo
 export const quantityField = (habits: NumberHabits): z.ZodType<Quantity, string> =>
   numberField({ noun: 'quantity', zero: 'refused' }, QUANTITY, habits);
 
+/** A quantity and a rate can each be within its limit, and their product not. */
+export function checkProduct(amount: Money, quantityFieldName: string): void {
+  if (amount > LIMITS.money)
+    throw Refusal.atFields({ [quantityFieldName]: `Quantity × rate can be at most ${MONEY_LIMIT_TEXT}.` });
+}
+
 export const typedMoney = (amount: Money, habits: NumberHabits): string =>
   toTypedNumber(amount, MONEY_DECIMALS, habits);
 

@@ -3,7 +3,7 @@ import { dayOfMonth, EVERY_DAY, isDay, withoutSpans, type Day, type Span } from 
 import { ONE_UNIT } from '@/libs/money';
 import type { ServiceEdit, ServiceTerms } from '../changes/edit';
 import { calculatedAmount } from '../entry';
-import { LIMITS, MONEY_LIMIT_TEXT } from '../limits';
+import { LIMITS } from '../limits';
 import {
   BILLING_MODES,
   CATEGORIES,
@@ -12,8 +12,8 @@ import {
   type Service,
   type Subtask,
 } from '../records';
-import { Refusal } from '../refusal';
 import {
+  checkProduct,
   dayField,
   labelField,
   moneyField,
@@ -129,9 +129,7 @@ export function readServiceForm(
   });
 
   const { correctFrom, subtasks, ...terms } = readForm(schema, form);
-  if (calculatedAmount(terms, 'done', terms.defaultQty) > LIMITS.money) {
-    throw Refusal.atFields({ defaultQty: `Quantity × rate can be at most ${MONEY_LIMIT_TEXT}.` });
-  }
+  checkProduct(calculatedAmount(terms, 'done', terms.defaultQty), 'defaultQty');
   return {
     edit: { terms, correctFrom, removedBreaks: form.removedBreaks },
     subtasks: subtasks.map((subtask, position) => ({ ...subtask, serviceId: form.id, position })),
